@@ -1,0 +1,1 @@
+export { createScreenTime } from "./src/create-screen-time";
