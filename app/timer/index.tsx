@@ -1,0 +1,51 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { type ReactElement, useEffect } from "react";
+import { StyleSheet } from "react-native";
+
+import { gradients } from "@/constants/theme";
+import type { RouteProps } from "@/hooks/routes";
+import { useStoreDispatch, useStoreSelector } from "@/hooks/use-store";
+import { selectSitSummary } from "@/store/selectors";
+import { clearEndedSit } from "@/store/slices/sit-slice";
+
+import { RunningSit } from "./running-sit";
+import { SitSetup } from "./sit-setup";
+import { SitSummary } from "./sit-summary";
+
+/** Shows the current phase of a sit: set-up, running or summary. */
+export function TimerRoute({
+  navigation,
+  route,
+}: RouteProps<"Timer">): ReactElement {
+  const dispatch = useStoreDispatch();
+  const hasBegun = useStoreSelector((state) => state.sit.state !== null);
+  const summary = useStoreSelector(selectSitSummary);
+  const isRunning = hasBegun && summary === null;
+
+  useEffect(() => {
+    navigation.setOptions({
+      gestureEnabled: !isRunning,
+      autoHideHomeIndicator: isRunning,
+    });
+  }, [isRunning, navigation]);
+
+  useEffect(() => {
+    return () => {
+      dispatch(clearEndedSit());
+    };
+  }, [dispatch]);
+
+  return (
+    <LinearGradient colors={gradients.sit} style={styles.background}>
+      {!hasBegun && (
+        <SitSetup purpose={route.params.purpose} onCancel={navigation.goBack} />
+      )}
+      {isRunning && <RunningSit />}
+      {summary && <SitSummary {...summary} onDone={navigation.popToTop} />}
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { flex: 1 },
+});
