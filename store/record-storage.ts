@@ -11,7 +11,7 @@ import {
   encodeRecord,
 } from "@/lib/stored-format";
 
-const KEY_PREFIX = "doorsill.";
+export const KEY_PREFIX = "doorsill.";
 
 /** Maps records to storage keys. Callers serialize access with `storageMutex`. */
 export class RecordStorage {
