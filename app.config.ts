@@ -48,6 +48,8 @@ const appConfig: ExpoConfig = {
     // Mods run in reverse order, so this plugin can undo what expo-notifications adds.
     "./modules/screen-time/plugin/with-screen-time.ts",
     "expo-notifications",
+    // An app built with the iOS 27 SDK must use the scene life cycle.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     [
       "expo-audio",
       { microphonePermission: false, enableBackgroundPlayback: false },

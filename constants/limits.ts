@@ -18,6 +18,8 @@ export const MAX_SCHEDULE_TIMES = 16;
 /** iOS rejects a shorter activity. */
 export const MIN_ACTIVITY_MINUTES = 15;
 
+/** A grant that starts further in the future than this implies that the clock was set back. */
+export const MAX_CLOCK_SKEW_MS = MS_PER_MINUTE;
 export const MANUAL_LOCK_MS = MS_PER_HOUR;
 export const MIN_BREATH_SIT_MS = 30 * MS_PER_SECOND;
 export const MAX_ABSENCE_MS = 10 * MS_PER_SECOND;

@@ -1,10 +1,8 @@
+import { MAX_CLOCK_SKEW_MS } from "@/constants/limits";
 import { MS_PER_MINUTE } from "@/constants/time";
 
 import { formatTimestamp } from "./local-time";
 import type { UnlockGrant } from "./records";
-
-/** A grant that starts further in the future than this implies that the clock was set back. */
-const MAX_CLOCK_SKEW_MS = MS_PER_MINUTE;
 
 /** Returns `grant` if it is in force at `nowMs`, otherwise null. */
 export function getActiveGrant(

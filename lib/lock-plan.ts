@@ -1,6 +1,6 @@
 import dayjs from "dayjs";
 
-import { MIN_ACTIVITY_MINUTES } from "@/constants/limits";
+import { MAX_CLOCK_SKEW_MS, MIN_ACTIVITY_MINUTES } from "@/constants/limits";
 import {
   MINUTES_PER_DAY,
   MS_PER_DAY,
@@ -36,8 +36,9 @@ export interface PlanActivity {
   isUtc: boolean;
 }
 
-/** Forces the lock state until `untilMs`, in milliseconds since the Unix epoch. */
+/** Forces the lock state from `fromMs` until `untilMs`, in milliseconds since the Unix epoch. */
 export interface PlanOverride {
+  fromMs: number;
   untilMs: number;
   locked: boolean;
 }
@@ -46,7 +47,7 @@ export interface PlanOverride {
 export interface LockPlan {
   selectionData: string | null;
   lockedRanges: MinuteRange[];
-  /** In order of precedence. The first unexpired override outranks `lockedRanges`. */
+  /** In order of precedence. The first override in force outranks `lockedRanges`. */
   overrides: PlanOverride[];
   activities: PlanActivity[];
 }
@@ -152,13 +153,24 @@ export function compileLockPlan(input: LockPlanInput, nowMs: number): LockPlan {
   const activities = createDailyActivities(lockedRanges);
   const overrides: PlanOverride[] = [];
 
-  for (const { name, deadline, locked } of [
-    { name: "grant", deadline: input.grantEndsAt, locked: false },
-    { name: "manual", deadline: input.manualLockUntil, locked: true },
+  for (const { name, fromMs, deadline, locked } of [
+    // Setting the clock back ends a grant, but not a manual lock.
+    {
+      name: "grant",
+      fromMs: nowMs - MAX_CLOCK_SKEW_MS,
+      deadline: input.grantEndsAt,
+      locked: false,
+    },
+    {
+      name: "manual",
+      fromMs: 0,
+      deadline: input.manualLockUntil,
+      locked: true,
+    },
   ]) {
     const untilMs = deadline === null ? nowMs : Date.parse(deadline);
     if (untilMs <= nowMs) continue;
-    overrides.push({ untilMs, locked });
+    overrides.push({ fromMs, untilMs, locked });
     activities.push(...createDeadlineActivities(name, untilMs, nowMs));
   }
   return {

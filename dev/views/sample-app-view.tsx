@@ -27,9 +27,10 @@ function Shield(): ReactElement {
 
 /** An invented app, or the shield if the Screen Time fake is shielding it. */
 export function SampleAppView({ app }: { app: SampleApp }): ReactElement {
-  const { shieldedNames } = usePhoneState();
-  if (shieldedNames.includes(app.name) || shieldedNames.includes(app.category))
-    return <Shield />;
+  const { authorization, shieldedNames } = usePhoneState();
+  const isSelected =
+    shieldedNames.includes(app.name) || shieldedNames.includes(app.category);
+  if (authorization === "approved" && isSelected) return <Shield />;
   return (
     <div className="layer sample-app" style={{ color: app.color }}>
       <h2>{app.name}</h2>

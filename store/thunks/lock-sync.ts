@@ -118,7 +118,9 @@ function syncScreenTime(): AsyncThunk {
     const { records, status } = getState();
     if (records.settings.authStatus !== "approved") {
       dispatch(patchStatus({ registeredInput: null }));
-      return dispatch(syncShields());
+      // "notDetermined" keeps the selection and may be transient, so it keeps the shields too.
+      if (records.selection === null) await dispatch(syncShields());
+      return;
     }
     // A plan built from the defaults of an unread record would replace the device's correct one.
     if (status.unreadNames.some((name) => name !== "sits")) return;

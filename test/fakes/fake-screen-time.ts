@@ -188,7 +188,9 @@ export class FakeScreenTime implements ScreenTime {
     const { plan } = this.state;
     if (!plan) return;
     const nowMs = this.getNowMs();
-    const override = plan.overrides.find(({ untilMs }) => nowMs < untilMs);
+    const override = plan.overrides.find(
+      ({ fromMs, untilMs }) => fromMs <= nowMs && nowMs < untilMs,
+    );
     const isLocked =
       override?.locked ?? isScheduledAt(plan.lockedRanges, nowMs);
     this.updateState({
