@@ -16,7 +16,7 @@ import { useActionRunner } from "@/hooks/use-action-runner";
 import { useStoreDispatch, useStoreSelector } from "@/hooks/use-store";
 import {
   formatCount,
-  formatMinutes,
+  formatSitDuration,
   pluralizeNoun,
 } from "@/lib/format-quantity";
 import {
@@ -93,6 +93,7 @@ export function HomeRoute({ navigation }: RouteProps<"Home">): ReactElement {
             <PillButton
               label="Sit"
               variant={status === "locked" ? "secondary" : "primary"}
+              isLarge={status !== "locked"}
               onPress={() =>
                 navigation.navigate("Timer", { purpose: "practice" })
               }
@@ -129,7 +130,9 @@ export function HomeRoute({ navigation }: RouteProps<"Home">): ReactElement {
             label="Today"
             value={sitCount}
             caption={
-              sitCount > 0 ? `${sitUnit} · ${formatMinutes(seconds)}` : sitUnit
+              sitCount > 0
+                ? `${sitUnit} · ${formatSitDuration(seconds)}`
+                : sitUnit
             }
             accessibilityLabel={`Today: ${formatCount(sitCount, "sit")}`}
           />

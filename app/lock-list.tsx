@@ -1,3 +1,4 @@
+import Feather from "@expo/vector-icons/Feather";
 import { type ReactElement, useEffect, useEffectEvent } from "react";
 
 import { PillButton } from "@/components/atoms/pill-button";
@@ -5,6 +6,7 @@ import { Typography } from "@/components/atoms/typography";
 import { CenteredMessage } from "@/components/molecules/centered-message";
 import { ControlRow } from "@/components/molecules/control-row";
 import { TitleBar } from "@/components/molecules/title-bar";
+import { palette } from "@/constants/theme";
 import { useServices } from "@/contexts/services-context";
 import type { RouteProps } from "@/hooks/routes";
 import { useAccessRequest } from "@/hooks/use-access-request";
@@ -15,6 +17,12 @@ import { selectLockSelection, selectShieldStatus } from "@/store/selectors";
 import { saveSelection } from "@/store/thunks/lock-changes";
 
 import { Page } from "./page";
+
+const COUNT_ICONS = {
+  appCount: "grid",
+  categoryCount: "layers",
+  domainCount: "globe",
+} as const;
 
 /** The counts of locked apps, categories and websites, and the button for the system picker. */
 export function LockListRoute({
@@ -74,7 +82,11 @@ export function LockListRoute({
       </>
     ) : (
       <>
-        <PillButton variant="secondary" label="Edit" onPress={editSelection} />
+        <PillButton
+          variant={entry ? "secondary" : "primary"}
+          label="Edit"
+          onPress={editSelection}
+        />
         {entry !== undefined && (
           <PillButton label="Continue" onPress={navigation.goBack} />
         )}
@@ -95,8 +107,15 @@ export function LockListRoute({
         />
       ) : (
         <>
-          {listSelectionCounts(selection).map(({ text }) => (
-            <ControlRow key={text} title={text} />
+          {listSelectionCounts(selection).map(({ field, text }) => (
+            <ControlRow key={field} title={text}>
+              <Feather
+                name={COUNT_ICONS[field]}
+                size={20}
+                color={palette.locked}
+                aria-hidden
+              />
+            </ControlRow>
           ))}
           <Typography color="muted">
             Screen Time keeps the names private, so Doorsill sees only how many

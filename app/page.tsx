@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingTop: space.sm,
   },
-  footer: { gap: space.md, marginTop: "auto" },
+  footer: { gap: space.md, marginTop: "auto", paddingTop: space.sm },
 });

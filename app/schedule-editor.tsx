@@ -68,15 +68,17 @@ export function ScheduleEditorRoute({
     setIsCommitted(true);
   }
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  async function commitDeletion(): Promise<void> {
+    await dispatch(deleteSchedule(draft.id));
+    setIsCommitted(true);
+  }
+
+  function confirmDeletion(): void {
+    void runAction(commitDeletion, {
       title: `Delete “${initialDraft.name}”?`,
       message: "Your apps will no longer lock on this schedule.",
       confirmLabel: "Delete",
     });
-    if (!isConfirmed) return;
-    await dispatch(deleteSchedule(draft.id));
-    setIsCommitted(true);
   }
 
   return (
@@ -95,7 +97,7 @@ export function ScheduleEditorRoute({
             <PillButton
               variant="plain"
               label="Delete"
-              onPress={() => runAction(confirmDeletion)}
+              onPress={confirmDeletion}
             />
           )}
         </>

@@ -4,7 +4,6 @@ import { PillButton } from "@/components/atoms/pill-button";
 import { ControlRow } from "@/components/molecules/control-row";
 import { TitleBar } from "@/components/molecules/title-bar";
 import { PreferencesForm } from "@/components/organisms/preferences-form";
-import { useServices } from "@/contexts/services-context";
 import type { RouteProps } from "@/hooks/routes";
 import { useActionRunner } from "@/hooks/use-action-runner";
 import { useStoreDispatch, useStoreSelector } from "@/hooks/use-store";
@@ -20,25 +19,24 @@ import { savePreferences } from "@/store/thunks/preferences";
 
 import { Page } from "./page";
 
+const ERASE_CONFIRMATION = {
+  title: "Erase all data?",
+  message:
+    "This removes your sits, schedules, lock list and settings, and unlocks your apps. It cannot be undone.",
+  confirmLabel: "Erase",
+};
+
 /** The preferences, the manual lock and "Erase all data". */
 export function SettingsRoute({
   navigation,
 }: RouteProps<"Settings">): ReactElement {
   const dispatch = useStoreDispatch();
-  const { requestConfirmation } = useServices();
   const settings = useStoreSelector(selectSettings);
   const status = useStoreSelector(selectShieldStatus);
   const manualLockDescription = useStoreSelector(selectManualLockDescription);
   const { failure, runAction } = useActionRunner();
 
-  async function confirmErasure(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: "Erase all data?",
-      message:
-        "This removes your sits, schedules, lock list and settings, and unlocks your apps. It cannot be undone.",
-      confirmLabel: "Erase",
-    });
-    if (!isConfirmed) return;
+  async function eraseData(): Promise<void> {
     await dispatch(eraseAllData());
     navigation.reset({ index: 0, routes: [{ name: "Welcome" }] });
   }
@@ -51,7 +49,7 @@ export function SettingsRoute({
         <PillButton
           variant="secondary"
           label="Erase all data"
-          onPress={() => runAction(confirmErasure)}
+          onPress={() => runAction(eraseData, ERASE_CONFIRMATION)}
         />
       }
     >

@@ -35,16 +35,10 @@ export function WelcomeRoute({
             />
           </>
         ) : (
-          <>
-            <Typography color="muted" isCentered>
-              Doorsill locks apps through Screen Time, so your iPhone will ask
-              for access. There is no account, and nothing leaves your phone.
-            </Typography>
-            <PillButton
-              label="Continue"
-              onPress={() => runAction(requestAccess)}
-            />
-          </>
+          <PillButton
+            label="Continue"
+            onPress={() => runAction(requestAccess)}
+          />
         )
       }
     >
@@ -53,6 +47,12 @@ export function WelcomeRoute({
         body="A short pause on the way in. Your distracting apps open after you sit and breathe."
         isLarge
       />
+      {!wasDenied && (
+        <Typography color="muted" isCentered>
+          Doorsill locks apps through Screen Time, so your iPhone will ask for
+          access. There is no account, and nothing leaves your phone.
+        </Typography>
+      )}
     </Page>
   );
 }

@@ -39,3 +39,6 @@ export const MIN_TARGET_SIZE = 44;
 
 /** Axis labels have fixed positions and would overlap at a larger scale. */
 export const MAX_AXIS_FONT_SCALE = 1.4;
+
+/** Dynamic Type enlarges text up to this size. Larger variants keep their own size. */
+export const MAX_SCALED_FONT_SIZE = 56;

@@ -1,9 +1,11 @@
 import { useEffect } from "react";
-import { AccessibilityInfo } from "react-native";
+
+import { useServices } from "@/contexts/services-context";
 
 /** Has VoiceOver read `text` on mount and whenever it changes. */
 export function useAnnouncement(text: string): void {
+  const { announceText } = useServices();
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+    announceText(text);
+  }, [announceText, text]);
 }

@@ -11,6 +11,7 @@ const TOKEN_KINDS = [
 ] as const;
 
 interface SelectionCount {
+  field: (typeof TOKEN_KINDS)[number]["field"];
   count: number;
   /** For example "2 apps". */
   text: string;
@@ -21,7 +22,7 @@ export function listSelectionCounts(
 ): SelectionCount[] {
   return TOKEN_KINDS.map(({ field, singular, plural }) => {
     const count = selection?.[field] ?? 0;
-    return { count, text: formatCount(count, singular, plural) };
+    return { field, count, text: formatCount(count, singular, plural) };
   });
 }
 

@@ -65,6 +65,8 @@ export interface Services {
   haptics: SitHaptics;
   display: Display;
   createUuid(): string;
+  /** Has VoiceOver read `text`. */
+  announceText(text: string): void;
   /** Shows a system alert for a destructive action. Resolves to false on cancel. */
   requestConfirmation(request: ConfirmationRequest): Promise<boolean>;
 }

@@ -11,6 +11,7 @@ import { deviceDisplay } from "./display";
 import { deviceHaptics } from "./haptics";
 import { createLifecycle } from "./lifecycle";
 import { deviceNotifications } from "./notifications";
+import { announceText } from "./voice-over";
 
 export function createDeviceServices(): Services {
   const lifecycle = createLifecycle();
@@ -24,6 +25,7 @@ export function createDeviceServices(): Services {
     haptics: deviceHaptics,
     display: deviceDisplay,
     createUuid: randomUUID,
+    announceText,
     requestConfirmation,
   };
 }

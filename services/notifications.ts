@@ -12,7 +12,7 @@ import {
 import type { UnlockNotifications } from "@/lib/services";
 
 /** The request identifier that the shield action extension posts. */
-export const UNLOCK_NOTIFICATION_ID = "doorsill.unlock";
+const UNLOCK_NOTIFICATION_ID = "doorsill.unlock";
 
 export const deviceNotifications: UnlockNotifications = {
   async canRequestPermission() {

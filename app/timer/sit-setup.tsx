@@ -58,9 +58,7 @@ export function SitSetup({ purpose, onCancel }: SitSetupProps): ReactElement {
             label="Begin"
             onPress={() => dispatch(beginSit({ purpose, mode, target }))}
           />
-          {isUnlock && (
-            <PillButton variant="plain" label="Not now" onPress={onCancel} />
-          )}
+          <PillButton variant="plain" label="Not now" onPress={onCancel} />
         </>
       }
     >

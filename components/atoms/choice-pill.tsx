@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { palette, radii, space } from "@/constants/theme";
+import { palette, radii } from "@/constants/theme";
 
 import { TapTarget } from "./tap-target";
 import { Typography } from "./typography";
@@ -31,7 +31,12 @@ export function ChoicePill({
       onPress={onPress}
       style={[styles.pill, isSelected && styles.selected]}
     >
-      <Typography variant="bodyStrong" color={isSelected ? "onAction" : "text"}>
+      <Typography
+        variant="bodyStrong"
+        color={isSelected ? "onAction" : "text"}
+        isCentered
+        style={styles.text}
+      >
         {text}
       </Typography>
     </TapTarget>
@@ -41,9 +46,10 @@ export function ChoicePill({
 const styles = StyleSheet.create({
   pill: {
     flexGrow: 1,
-    padding: space.xs,
+    padding: 6,
     borderRadius: radii.pill,
     backgroundColor: palette.translucent,
   },
+  text: { minWidth: 32 },
   selected: { backgroundColor: palette.locked },
 });

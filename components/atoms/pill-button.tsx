@@ -15,6 +15,7 @@ export interface ButtonAction {
 
 interface PillButtonProps extends ButtonAction {
   variant?: keyof typeof LABEL_PROPS;
+  isLarge?: boolean;
   disabled?: boolean;
 }
 
@@ -30,13 +31,14 @@ export function PillButton({
   label,
   onPress,
   variant = "primary",
+  isLarge,
   disabled,
 }: PillButtonProps): ReactElement {
   return (
     <TapTarget
       onPress={() => onPress()}
       disabled={disabled}
-      style={[styles.button, styles[variant]]}
+      style={[styles.button, styles[variant], isLarge && styles.large]}
     >
       {variant === "primary" && (
         <LinearGradient
@@ -46,7 +48,11 @@ export function PillButton({
           style={[StyleSheet.absoluteFill, styles.gradient]}
         />
       )}
-      <Typography {...LABEL_PROPS[variant]} isCentered>
+      <Typography
+        {...LABEL_PROPS[variant]}
+        isCentered
+        style={isLarge && styles.largeLabel}
+      >
         {label}
       </Typography>
     </TapTarget>
@@ -64,4 +70,6 @@ const styles = StyleSheet.create({
   secondary: { minHeight: 60, backgroundColor: palette.raised },
   compact: { backgroundColor: palette.translucent, maxWidth: "100%" },
   plain: { minHeight: 48 },
+  large: { minHeight: 72 },
+  largeLabel: { fontSize: 20 },
 });

@@ -1,7 +1,12 @@
 import type { ReactElement } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 
-import { fonts, palette, type PaletteColor } from "@/constants/theme";
+import {
+  fonts,
+  MAX_SCALED_FONT_SIZE,
+  palette,
+  type PaletteColor,
+} from "@/constants/theme";
 
 export type TextVariant = keyof typeof variantStyles;
 
@@ -10,9 +15,6 @@ interface TypographyProps extends TextProps {
   color?: PaletteColor;
   isCentered?: boolean;
 }
-
-/** Dynamic Type enlarges text up to this size. Larger variants keep their own size. */
-const MAX_SCALED_FONT_SIZE = 56;
 
 /** The app's only text component. */
 export function Typography({
@@ -58,7 +60,7 @@ const variantStyles = StyleSheet.create({
     fontVariant: ["tabular-nums"],
   },
   numeral: { fontFamily: fonts.semibold, fontSize: 38, letterSpacing: -1 },
-  title: { fontFamily: fonts.semibold, fontSize: 24, letterSpacing: -0.3 },
+  title: { fontFamily: fonts.semibold, fontSize: 24 },
   strong: { fontFamily: fonts.semibold, fontSize: 17 },
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22 },
   bodyStrong: { fontFamily: fonts.semibold, fontSize: 15 },

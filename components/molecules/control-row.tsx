@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     backgroundColor: palette.card,
   },
   title: { flexShrink: 1 },
-  text: { flexGrow: 1, flexBasis: "55%", alignItems: "stretch", gap: 2 },
+  text: { flexGrow: 1, flexBasis: "45%", alignItems: "stretch", gap: 2 },
 });

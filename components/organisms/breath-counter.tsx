@@ -36,7 +36,9 @@ export function BreathCounter({
             <Typography color="muted">{caption}</Typography>
           </>
         ) : (
-          <Typography isCentered>{TARGET_REACHED_TEXT}</Typography>
+          <Typography isCentered style={styles.message}>
+            {TARGET_REACHED_TEXT}
+          </Typography>
         )}
       </View>
     </TouchableWithoutFeedback>
@@ -44,6 +46,7 @@ export function BreathCounter({
 }
 
 const styles = StyleSheet.create({
+  message: { maxWidth: 180 },
   counter: {
     ...StyleSheet.absoluteFill,
     alignItems: "center",

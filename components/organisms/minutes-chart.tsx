@@ -26,11 +26,12 @@ function DayDetail({
   isToday: boolean;
 }): ReactElement {
   const dateText = isToday ? "today" : dayjs(day.date).format("ddd D MMM");
+  const emptyText = isToday ? "No sits yet" : "No sits";
   const hasSits = day.sitCount > 0;
   return (
     <WrappingRow accessible style={styles.detail}>
       <Typography variant="title">
-        {hasSits ? formatMinutes(day.seconds) : "No sits"}
+        {hasSits ? formatMinutes(day.seconds) : emptyText}
       </Typography>
       <Typography color="muted">
         {hasSits
@@ -76,6 +77,11 @@ export function MinutesChart({ days }: { days: DayTotal[] }): ReactElement {
         }}
       >
         <ChartBars days={days} selectedIndex={selectedIndex} />
+        {days.every(({ sitCount }) => sitCount === 0) && (
+          <Typography color="muted" isCentered style={styles.emptyMessage}>
+            Your next sit will appear here.
+          </Typography>
+        )}
         <View style={styles.weekdays} aria-hidden>
           {days.map(({ date }, index) => (
             <Typography
@@ -126,6 +132,7 @@ const styles = StyleSheet.create({
     marginBottom: space.sm,
   },
   weekdays: { flexDirection: "row", marginTop: space.sm },
+  emptyMessage: { position: "absolute", top: space.xxl, width: "100%" },
   touchLayer: { flexDirection: "row" },
   column: { flex: 1 },
   dateRange: { justifyContent: "space-between" },

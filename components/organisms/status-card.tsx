@@ -20,6 +20,9 @@ interface StatusCardProps {
   action?: ButtonAction;
 }
 
+/** A longer value, such as "Wed 10:30 PM", would wrap at the large size. */
+const MAX_LARGE_VALUE_LENGTH = "10:30 PM".length;
+
 const STATUS_COLORS: Record<ShieldStatus, PaletteColor> = {
   locked: "locked",
   unlocked: "open",
@@ -51,7 +54,14 @@ export function StatusCard({
           {description.value !== undefined && (
             <>
               {"\n"}
-              <Typography variant="numeralLarge" color={color}>
+              <Typography
+                variant={
+                  description.value.length > MAX_LARGE_VALUE_LENGTH
+                    ? "numeral"
+                    : "numeralLarge"
+                }
+                color={color}
+              >
                 {description.value}
               </Typography>
             </>

@@ -37,7 +37,8 @@ export const previewServices: UiServices = {
     addTapListener: (listener) => notificationTaps.addListener(listener),
     dismissAll: async () => updateDevice({ hasNotification: false }),
   },
-  // A browser has no audio session.
+  // A browser has no announcement API and no audio session.
+  announceText: () => {},
   audio: {
     acquireSession: async () => {},
     releaseSession: () => {},

@@ -74,7 +74,7 @@ html {
   background: var(--card);
 }
 .buttons button:hover {
-  filter: brightness(1.2);
+  filter: brightness(1.1);
 }
 .buttons.primary button,
 .buttons button[aria-pressed="true"] {
