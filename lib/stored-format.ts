@@ -14,8 +14,13 @@ import {
 
 const FORMAT_VERSION = 1;
 
-/** Matches a JSON object that has no nested object, which is true of every record. */
-const FLAT_OBJECT_PATTERN = /\{(?:[^{}"]|"(?:[^"\\]|\\.)*")*\}/g;
+/**
+ * Captures a JSON object that has no nested object, which is true of every record. The
+ * lookahead lets matches overlap, so an unbalanced quote cannot consume the next records.
+ */
+const FLAT_OBJECT_PATTERN = /(?=(\{(?:[^{}"]|"(?:[^"\\]|\\.)*")*\}))/g;
+
+const envelopeSchema = v.object({ version: v.number(), data: v.unknown() });
 
 interface RecordFormat<Data> {
   schema: v.GenericSchema<Data>;
@@ -29,25 +34,26 @@ export interface DecodedRecord<Data> {
   isIntact: boolean;
 }
 
-function createJsonSchema<Data>(
-  schema: v.GenericSchema<Data>,
-): v.GenericSchema<string, Data> {
-  return v.pipe(
-    v.string(),
-    v.parseJson(),
-    schema as v.GenericSchema<unknown, Data>,
-  );
+/** Returns undefined if `text` is not valid JSON. */
+function parseJson(text: string | undefined): unknown {
+  const result = v.safeParse(v.pipe(v.string(), v.parseJson()), text);
+  return result.success ? result.output : undefined;
 }
 
 function findValidObjects<Data>(
   text: string,
   schema: v.GenericSchema<Data>,
 ): Data[] {
-  const jsonSchema = createJsonSchema(schema);
-  return (text.match(FLAT_OBJECT_PATTERN) ?? []).flatMap((objectText) => {
-    const result = v.safeParse(jsonSchema, objectText);
-    return result.success ? [result.output] : [];
-  });
+  const envelope = parseJson(text);
+  const parsedItems = v.is(envelopeSchema, envelope)
+    ? [envelope.data].flat()
+    : [];
+  const validItems = parsedItems.filter((item) => v.is(schema, item));
+  if (validItems.length > 0) return validItems;
+
+  return [...text.matchAll(FLAT_OBJECT_PATTERN)]
+    .map((match) => parseJson(match[1]))
+    .filter((item) => v.is(schema, item));
 }
 
 function createListFormat<Item>(
@@ -74,8 +80,8 @@ function recoverSettings(text: string): Settings {
     settingsSchema.entries,
   ).flatMap(([field, schema]) => {
     const valueText = new RegExp(`"${field}"\\s*:([^,}]+)[,}]`).exec(text)?.[1];
-    const result = v.safeParse(createJsonSchema(schema), valueText);
-    return result.success ? [[field, result.output]] : [];
+    const value = parseJson(valueText);
+    return v.is(schema, value) ? [[field, value]] : [];
   });
   return { ...DEFAULT_RECORDS.settings, ...Object.fromEntries(validEntries) };
 }
@@ -100,13 +106,13 @@ export function decodeRecord<Name extends RecordName>(
   if (text === null) return { data: DEFAULT_RECORDS[name], isIntact: true };
 
   const { schema, recoverData } = FORMATS[name];
-  const envelopeSchema = v.object({
-    version: v.literal(FORMAT_VERSION),
-    data: v.unknown(),
-  });
-  const envelope = v.safeParse(createJsonSchema(envelopeSchema), text);
-  if (envelope.success && v.is(schema, envelope.output.data)) {
-    return { data: envelope.output.data, isIntact: true };
+  const envelope = parseJson(text);
+  if (
+    v.is(envelopeSchema, envelope) &&
+    envelope.version === FORMAT_VERSION &&
+    v.is(schema, envelope.data)
+  ) {
+    return { data: envelope.data, isIntact: true };
   }
   return { data: recoverData(text), isIntact: false };
 }

@@ -202,6 +202,27 @@ describe("recovery from corrupt text", () => {
     },
   );
 
+  test("the sits between two unbalanced quotes are kept", async () => {
+    const corruptIds = [RECORDS.sits[10].id, RECORDS.sits[150].id];
+    const device = createCorruptDevice("sits", (text) =>
+      text.replace(new RegExp(`"(${corruptIds.join("|")})`, "g"), "$1"),
+    );
+    await device.launchApp();
+    expect(device.readRecord("sits")).toHaveLength(198);
+  });
+
+  test("sits from a newer version are kept despite nested fields", async () => {
+    const data = RECORDS.sits.map((sit) => ({
+      ...sit,
+      note: { text: "calm" },
+    }));
+    const device = createCorruptDevice("sits", () =>
+      JSON.stringify({ version: 2, data }),
+    );
+    await device.launchApp();
+    expect(device.readRecord("sits")).toEqual(data);
+  });
+
   test("truncated settings keep every complete field", async () => {
     const device = await createCorruptDevice(
       "settings",
