@@ -13,15 +13,21 @@ export interface DayTotal {
   seconds: number;
 }
 
-/** Consecutive days with a completed sit. `firstDay` counts days since the Unix epoch. */
+/** The total of adjacent sits with one date. An unsorted history has several for a date. */
+interface Subtotal extends DayTotal {
+  epochDay: number;
+}
+
+/** Consecutive days with a completed sit, in days since the Unix epoch. */
 interface Streak {
   firstDay: number;
-  dayCount: number;
+  lastDay: number;
 }
 
 /** The part of the insights that does not depend on today's date. */
 export interface HistorySummary {
-  totalsByDate: Map<string, DayTotal>;
+  /** Oldest first. */
+  subtotals: Subtotal[];
   /** Oldest first. */
   streaks: Streak[];
   totalSits: number;
@@ -47,14 +53,14 @@ function formatEpochDay(epochDay: number): string {
   return new Date(epochDay * MS_PER_DAY).toISOString().slice(0, DATE_LENGTH);
 }
 
-function findStreaks(dates: string[]): Streak[] {
+function findStreaks(subtotals: Subtotal[]): Streak[] {
   const streaks: Streak[] = [];
   let streak: Streak | undefined;
-  for (const day of new Int32Array(dates.map(parseEpochDay)).sort()) {
-    if (streak && day === streak.firstDay + streak.dayCount) {
-      streak.dayCount += 1;
+  for (const { epochDay } of subtotals) {
+    if (streak && epochDay <= streak.lastDay + 1) {
+      streak.lastDay = epochDay;
     } else {
-      streak = { firstDay: day, dayCount: 1 };
+      streak = { firstDay: epochDay, lastDay: epochDay };
       streaks.push(streak);
     }
   }
@@ -66,25 +72,31 @@ function findStreaks(dates: string[]): Streak[] {
  * first ten characters are the local date where the sit took place.
  */
 export function summarizeHistory(sits: Sit[]): HistorySummary {
-  const totalsByDate = new Map<string, DayTotal>();
+  const subtotals: Subtotal[] = [];
+  let subtotal: Subtotal | undefined;
   let totalSits = 0;
   let totalSeconds = 0;
   for (const { completed, completedSeconds, startedAt } of sits) {
     if (!completed) continue;
-    const date = startedAt.slice(0, DATE_LENGTH);
-    const total = totalsByDate.get(date);
-    if (total) {
-      total.sitCount += 1;
-      total.seconds += completedSeconds;
-    } else {
-      totalsByDate.set(date, { date, sitCount: 1, seconds: completedSeconds });
+    if (!subtotal || !startedAt.startsWith(subtotal.date)) {
+      const date = startedAt.slice(0, DATE_LENGTH);
+      subtotal = {
+        date,
+        epochDay: parseEpochDay(date),
+        sitCount: 0,
+        seconds: 0,
+      };
+      subtotals.push(subtotal);
     }
+    subtotal.sitCount += 1;
+    subtotal.seconds += completedSeconds;
     totalSits += 1;
     totalSeconds += completedSeconds;
   }
+  subtotals.sort((left, right) => left.epochDay - right.epochDay);
   return {
-    totalsByDate,
-    streaks: findStreaks([...totalsByDate.keys()]),
+    subtotals,
+    streaks: findStreaks(subtotals),
     totalSits,
     totalSeconds,
   };
@@ -94,7 +106,7 @@ export function summarizeHistory(sits: Sit[]): HistorySummary {
 function countCurrentStreak(streaks: Streak[], today: number): number {
   const streak = streaks.findLast(({ firstDay }) => firstDay <= today);
   if (!streak) return 0;
-  const lastDay = Math.min(streak.firstDay + streak.dayCount - 1, today);
+  const lastDay = Math.min(streak.lastDay, today);
   return lastDay >= today - 1 ? lastDay - streak.firstDay + 1 : 0;
 }
 
@@ -103,16 +115,30 @@ export function deriveInsights(
   todayDate: string,
 ): Insights {
   const today = parseEpochDay(todayDate);
+  const firstChartDay = today - CHART_DAY_COUNT + 1;
+  const lastOlderIndex = summary.subtotals.findLastIndex(
+    ({ epochDay }) => epochDay < firstChartDay,
+  );
+  const recentSubtotals = summary.subtotals.slice(lastOlderIndex + 1);
 
   function getDayTotal(daysAgo: number): DayTotal {
-    const date = formatEpochDay(today - daysAgo);
-    return summary.totalsByDate.get(date) ?? { date, sitCount: 0, seconds: 0 };
+    const total = {
+      date: formatEpochDay(today - daysAgo),
+      sitCount: 0,
+      seconds: 0,
+    };
+    for (const { date, sitCount, seconds } of recentSubtotals) {
+      if (date !== total.date) continue;
+      total.sitCount += sitCount;
+      total.seconds += seconds;
+    }
+    return total;
   }
 
   return {
     currentStreak: countCurrentStreak(summary.streaks, today),
     longestStreak: summary.streaks.reduce(
-      (max, { dayCount }) => Math.max(max, dayCount),
+      (max, { firstDay, lastDay }) => Math.max(max, lastDay - firstDay + 1),
       0,
     ),
     totalSits: summary.totalSits,

@@ -46,7 +46,7 @@ export function switchForeground(
   rescheduleTimers();
 }
 
-export function forceQuitApp(): void {
+function killApp(): void {
   // Unmount now, so that the old store receives no further event.
   flushSync(() =>
     updateScreen({
@@ -58,6 +58,12 @@ export function forceQuitApp(): void {
     }),
   );
   cancelAllTimers();
+}
+
+/** The app switcher deactivates an app before it can be quit. */
+export function forceQuitApp(): void {
+  switchForeground("homeScreen");
+  killApp();
 }
 
 export function skipTime(durationMs: number): void {
@@ -94,7 +100,7 @@ export function tapNotification(): void {
 
 /** Erases the phone, lets `populatePhone` fill it, then launches Doorsill. */
 export function resetPhone(populatePhone?: () => void): void {
-  forceQuitApp();
+  killApp();
   localStorage.clear();
   updateDevice(INITIAL_DEVICE_STATE);
   setCallActive(false);

@@ -19,18 +19,20 @@ import { signalBreath, signalSitEnd, signalSitStart } from "./sit-effects";
 import { syncStorage } from "./storage";
 import { unlockApps } from "./unlock";
 
+/** Just over one frame, so that the sit appears before a long history is serialized. */
+const FIRST_WRITE_DELAY_MS = 20;
+
 function readClock(clock: Clock): ClockReading {
   return { wallMs: clock.getWallMs(), monotonicMs: clock.getMonotonicMs() };
 }
 
-function saveSit(sit: SitState): AsyncThunk {
+function upsertSit(sit: SitState): Thunk {
   return (dispatch, getState) => {
     dispatch(
       patchRecords({
         sits: upsertById(getState().records.sits, createSitRecord(sit)),
       }),
     );
-    return dispatch(syncStorage());
   };
 }
 
@@ -39,7 +41,8 @@ function finishSit(sit: SitState): AsyncThunk {
   return async (dispatch) => {
     const isCompleted = sit.outcome === "completed";
     dispatch(signalSitEnd(isCompleted));
-    await dispatch(saveSit(sit));
+    dispatch(upsertSit(sit));
+    await dispatch(syncStorage());
     if (isCompleted && sit.purpose === "unlock") {
       await dispatch(unlockApps(sit.id, sit.lastReading.wallMs));
     } else {
@@ -78,14 +81,15 @@ function scheduleTick(sitId: string): Thunk {
 }
 
 /** Starts a sit and stores it as incomplete, so that a killed app needs no recovery. */
-export function beginSit(options: SitOptions): AsyncThunk {
-  return async (dispatch, getState, { clock, createUuid }) => {
+export function beginSit(options: SitOptions): Thunk {
+  return (dispatch, getState, { clock, createUuid }) => {
     if (selectIsSitRunning(getState())) return;
 
     const sit = createSitState(createUuid(), options, readClock(clock));
     dispatch(setSitState(sit));
     dispatch(scheduleTick(sit.id));
     dispatch(signalSitStart());
-    await dispatch(saveSit(sit));
+    dispatch(upsertSit(sit));
+    clock.startTimer(() => dispatch(syncStorage()), FIRST_WRITE_DELAY_MS);
   };
 }

@@ -12,7 +12,7 @@ const BREATH_SIT = { ...UNLOCK_SIT, mode: "breath", target: 10 } as const;
 
 async function launchAndSit(elapsedMs: number, options = UNLOCK_SIT) {
   const device = await launchDevice();
-  await device.dispatch(beginSit(options));
+  device.dispatch(beginSit(options));
   await device.advanceTime(elapsedMs);
   return device;
 }
@@ -45,14 +45,14 @@ describe("timing", () => {
   });
 
   test("a sit is stored as incomplete when it starts", async () => {
-    expect((await launchAndSit(0)).readRecord("sits")).toMatchObject([
+    expect((await launchAndSit(20)).readRecord("sits")).toMatchObject([
       { completed: false, plannedSeconds: 180 },
     ]);
   });
 
   test("a second beginSit does not restart a running sit", async () => {
     const device = await launchAndSit(20_000);
-    await device.dispatch(beginSit(UNLOCK_SIT));
+    device.dispatch(beginSit(UNLOCK_SIT));
     expect(getRemainingCount(device.state.sit.state)).toBe(160);
   });
 });
@@ -181,7 +181,7 @@ describe("side effects", () => {
     const device = await launchDevice({
       settings: buildSettings({ bowlSound: false }),
     });
-    await device.dispatch(beginSit(UNLOCK_SIT));
+    device.dispatch(beginSit(UNLOCK_SIT));
     expect(device.services.audio.acquireSession).toHaveBeenCalledTimes(1);
   });
 

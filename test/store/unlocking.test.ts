@@ -21,7 +21,7 @@ test("a practice sit unlocks nothing", async () => {
 
 test("the shields stay until the completed sit is stored", async () => {
   const device = await launchDevice();
-  await device.dispatch(beginSit(UNLOCK_SIT));
+  device.dispatch(beginSit(UNLOCK_SIT));
   const resumeWrites = device.storage.pauseWrites();
   await device.advanceTime(180_000);
   expect(device.isShielded).toBe(true);
@@ -120,14 +120,14 @@ describe("an unlock request", () => {
 
   test("is ignored during a running sit", async () => {
     const device = await launchDevice();
-    await device.dispatch(beginSit(UNLOCK_SIT));
+    device.dispatch(beginSit(UNLOCK_SIT));
     await tapNotification(device);
     expect(device.state.status.hasUnlockRequest).toBe(false);
   });
 
   test("replaces an abandoned sit even if the tap arrives before the app is active", async () => {
     const device = await launchDevice();
-    await device.dispatch(beginSit(UNLOCK_SIT));
+    device.dispatch(beginSit(UNLOCK_SIT));
     device.lifecycle.setActive(false);
     device.clock.wallMs += 30_000;
     await tapNotification(device);

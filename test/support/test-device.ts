@@ -144,7 +144,7 @@ export class TestDevice {
   }
 
   async completeSit(options = UNLOCK_SIT) {
-    await this.dispatch(beginSit(options));
+    this.dispatch(beginSit(options));
     await this.advanceTime(options.target * 60_000);
   }
 
