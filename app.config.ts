@@ -2,7 +2,7 @@ import type { ExpoConfig } from "expo/config";
 
 // Set these two values. The App Group and the extensions' bundle ids are derived from them.
 const APPLE_TEAM_ID = "XXXXXXXXXX";
-const BUNDLE_ID = "com.example.doorsill";
+const APP_BUNDLE_ID = "com.example.doorsill";
 
 /** Equals `palette.base`, so that the launch has no flash. */
 const BACKGROUND_COLOR = "#121216";
@@ -18,13 +18,13 @@ const appConfig: ExpoConfig = {
   icon: "./assets/images/icon.png",
   ios: {
     appleTeamId: APPLE_TEAM_ID,
-    bundleIdentifier: BUNDLE_ID,
+    bundleIdentifier: APP_BUNDLE_ID,
     deploymentTarget: "16.4",
     supportsTablet: false,
     entitlements: {
       "com.apple.developer.family-controls": true,
       "com.apple.developer.usernotifications.time-sensitive": true,
-      "com.apple.security.application-groups": [`group.${BUNDLE_ID}`],
+      "com.apple.security.application-groups": [`group.${APP_BUNDLE_ID}`],
     },
     infoPlist: {
       ITSAppUsesNonExemptEncryption: false,

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Notice } from "@/components/molecules/notice";
-import { space } from "@/constants/theme";
+import { gaps } from "@/constants/theme";
 import type { ActionFailure } from "@/hooks/use-action-runner";
 
 import { StoreNotices } from "./store-notices";
@@ -38,7 +38,7 @@ export function Page({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.content,
-          { paddingBottom: Math.max(insets.bottom, space.lg) },
+          { paddingBottom: Math.max(insets.bottom, gaps.lg) },
         ]}
       >
         {isFocused && <StoreNotices />}
@@ -64,9 +64,9 @@ const styles = StyleSheet.create({
   page: { flex: 1 },
   content: {
     flexGrow: 1,
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingTop: space.sm,
+    gap: gaps.md,
+    paddingHorizontal: gaps.lg,
+    paddingTop: gaps.sm,
   },
-  footer: { gap: space.md, marginTop: "auto", paddingTop: space.sm },
+  footer: { gap: gaps.md, marginTop: "auto", paddingTop: gaps.sm },
 });

@@ -17,8 +17,8 @@ import { clearEndedSit } from "@/store/slices/sit-slice";
 import { startStore } from "@/store/thunks/lifecycle";
 import { sendSitEvent } from "@/store/thunks/sit";
 
-import { ErrorFallback } from "./error-fallback";
 import { Navigator } from "./navigator";
+import { RenderErrorScreen } from "./render-error-screen";
 
 const FONT_SOURCES = {
   [fonts.regular]: Inter_400Regular,
@@ -41,7 +41,7 @@ function RootContent(): ReactElement | null {
   if (!isReady) return null;
   return (
     <ErrorBoundary
-      FallbackComponent={ErrorFallback}
+      FallbackComponent={RenderErrorScreen}
       onError={() => dispatch(sendSitEvent({ type: "endEarly" }))}
       onReset={() => dispatch(clearEndedSit())}
     >

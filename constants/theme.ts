@@ -26,7 +26,7 @@ export const gradients = {
   sit: ["#0B0C14", "#1D2142"],
 } as const;
 
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const gaps = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const radii = { row: 16, card: 24, pill: 999 } as const;
 

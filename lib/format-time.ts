@@ -11,7 +11,7 @@ export interface ClockSnapshot {
   uses24HourClock: boolean;
 }
 
-export const WEEKDAY_OPTIONS = [
+export const ISO_WEEKDAYS = [
   "Monday",
   "Tuesday",
   "Wednesday",
@@ -56,7 +56,7 @@ export function formatUpcomingTime(
 export function formatDays(days: number[]): string {
   if (new Set(days).size === DAYS_PER_WEEK) return "Every day";
   const runs: string[][] = [];
-  for (const { day, shortName } of WEEKDAY_OPTIONS) {
+  for (const { day, shortName } of ISO_WEEKDAYS) {
     if (!days.includes(day)) continue;
     if (days.includes(day - 1)) runs.at(-1)?.push(shortName);
     else runs.push([shortName]);

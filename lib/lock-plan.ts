@@ -37,7 +37,7 @@ export interface PlanActivity {
 }
 
 /** Forces the lock state from `fromMs` until `untilMs`, in milliseconds since the Unix epoch. */
-export interface PlanOverride {
+interface LockOverride {
   fromMs: number;
   untilMs: number;
   locked: boolean;
@@ -48,7 +48,7 @@ export interface LockPlan {
   selectionData: string | null;
   lockedRanges: MinuteRange[];
   /** In order of precedence. The first override in force outranks `lockedRanges`. */
-  overrides: PlanOverride[];
+  overrides: LockOverride[];
   activities: PlanActivity[];
 }
 
@@ -151,7 +151,7 @@ export interface LockPlanInput {
 export function compileLockPlan(input: LockPlanInput, nowMs: number): LockPlan {
   const lockedRanges = mergeSchedules(input.schedules);
   const activities = createDailyActivities(lockedRanges);
-  const overrides: PlanOverride[] = [];
+  const overrides: LockOverride[] = [];
 
   for (const { name, fromMs, deadline, locked } of [
     // Setting the clock back ends a grant, but not a manual lock.

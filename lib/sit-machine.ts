@@ -24,10 +24,9 @@ export interface SitOptions {
   target: number;
 }
 
-export type AbsenceCause = "background" | "interruption";
+type AbsenceCause = "background" | "interruption";
 
-export type SitOutcome =
-  "completed" | "endedEarly" | "breathTimeout" | AbsenceCause;
+type SitOutcome = "completed" | "endedEarly" | "breathTimeout" | AbsenceCause;
 
 export type SitEvent =
   | { type: "tick" | "breath" | "endEarly" }

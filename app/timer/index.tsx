@@ -7,6 +7,7 @@ import type { RouteProps } from "@/hooks/routes";
 import { useStoreDispatch, useStoreSelector } from "@/hooks/use-store";
 import { selectSitSummary } from "@/store/selectors";
 import { clearEndedSit } from "@/store/slices/sit-slice";
+import { sendSitEvent } from "@/store/thunks/sit";
 
 import { RunningSit } from "./running-sit";
 import { SitSetup } from "./sit-setup";
@@ -28,6 +29,15 @@ export function TimerRoute({
       autoHideHomeIndicator: isRunning,
     });
   }, [isRunning, navigation]);
+
+  // A sit never continues without its screen.
+  useEffect(
+    () =>
+      navigation.addListener("beforeRemove", () =>
+        dispatch(sendSitEvent({ type: "endEarly" })),
+      ),
+    [dispatch, navigation],
+  );
 
   useEffect(() => {
     return () => {

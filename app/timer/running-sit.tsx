@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { PillButton } from "@/components/atoms/pill-button";
 import { Typography } from "@/components/atoms/typography";
 import { BreathCounter } from "@/components/organisms/breath-counter";
-import { space } from "@/constants/theme";
+import { gaps } from "@/constants/theme";
 import { SECONDS_PER_MINUTE } from "@/constants/time";
 import { useStoreDispatch, useStoreSelector } from "@/hooks/use-store";
 import { formatCount, formatCountdown } from "@/lib/format-quantity";
@@ -43,7 +43,7 @@ export function RunningSit(): ReactElement {
         collapsable={false}
         style={[
           styles.buttonMargin,
-          { paddingBottom: Math.max(insets.bottom, space.lg) },
+          { paddingBottom: Math.max(insets.bottom, gaps.lg) },
         ]}
       >
         <PillButton
@@ -58,5 +58,5 @@ export function RunningSit(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, alignItems: "center", justifyContent: "center" },
-  buttonMargin: { position: "absolute", bottom: 0, padding: space.xl },
+  buttonMargin: { position: "absolute", bottom: 0, padding: gaps.xl },
 });

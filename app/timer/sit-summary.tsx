@@ -6,7 +6,7 @@ import { PillButton } from "@/components/atoms/pill-button";
 import { StatusDot } from "@/components/atoms/status-dot";
 import { Typography } from "@/components/atoms/typography";
 import { CenteredMessage } from "@/components/molecules/centered-message";
-import { palette, radii, space } from "@/constants/theme";
+import { palette, radii, gaps } from "@/constants/theme";
 import { MS_PER_SECOND } from "@/constants/time";
 import { useServices } from "@/contexts/services-context";
 import { useActionRunner } from "@/hooks/use-action-runner";
@@ -101,9 +101,9 @@ const styles = StyleSheet.create({
   badge: {
     flexDirection: "row",
     alignItems: "center",
-    gap: space.sm,
+    gap: gaps.sm,
     paddingHorizontal: 20,
-    paddingVertical: space.md,
+    paddingVertical: gaps.md,
     borderRadius: radii.card,
     backgroundColor: palette.openTranslucent,
   },

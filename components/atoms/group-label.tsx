@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { space } from "@/constants/theme";
+import { gaps } from "@/constants/theme";
 
 import { Typography } from "./typography";
 
@@ -20,5 +20,5 @@ export function GroupLabel({ text }: { text: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  label: { marginTop: space.sm },
+  label: { marginTop: gaps.sm },
 });

@@ -2,7 +2,7 @@ import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { gradients, palette, radii, space } from "@/constants/theme";
+import { gradients, palette, radii, gaps } from "@/constants/theme";
 
 import { TapTarget } from "./tap-target";
 import { Typography } from "./typography";
@@ -62,8 +62,8 @@ export function PillButton({
 const styles = StyleSheet.create({
   button: {
     borderRadius: radii.pill,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
+    paddingHorizontal: gaps.lg,
+    paddingVertical: gaps.sm,
   },
   gradient: { borderRadius: radii.pill },
   primary: { minHeight: 60, boxShadow: `0 4px 24px ${palette.action}33` },

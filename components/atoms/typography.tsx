@@ -8,7 +8,7 @@ import {
   type PaletteColor,
 } from "@/constants/theme";
 
-export type TextVariant = keyof typeof variantStyles;
+type TextVariant = keyof typeof variantStyles;
 
 interface TypographyProps extends TextProps {
   variant?: TextVariant;

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 
-import { space } from "@/constants/theme";
+import { gaps } from "@/constants/theme";
 
 /** A row whose children move to a new line when large text leaves no room. */
 export function WrappingRow({ style, ...viewProps }: ViewProps): ReactElement {
@@ -9,5 +9,5 @@ export function WrappingRow({ style, ...viewProps }: ViewProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: gaps.md },
 });

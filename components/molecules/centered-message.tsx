@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { BowlIcon } from "@/components/atoms/bowl-icon";
 import { Typography } from "@/components/atoms/typography";
-import { space } from "@/constants/theme";
+import { gaps } from "@/constants/theme";
 
 interface CenteredMessageProps {
   title: string;
@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
-    gap: space.md,
-    padding: space.lg,
+    gap: gaps.md,
+    padding: gaps.lg,
   },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { TapTarget } from "@/components/atoms/tap-target";
 import { Typography } from "@/components/atoms/typography";
 import { WrappingRow } from "@/components/atoms/wrapping-row";
-import { palette, radii, space } from "@/constants/theme";
+import { palette, radii, gaps } from "@/constants/theme";
 
 interface ControlRowProps {
   title: string;
@@ -52,8 +52,8 @@ const styles = StyleSheet.create({
     alignContent: "center",
     justifyContent: "space-between",
     minHeight: 68,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
+    paddingHorizontal: gaps.lg,
+    paddingVertical: gaps.md,
     borderRadius: radii.row,
     backgroundColor: palette.card,
   },

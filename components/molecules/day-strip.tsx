@@ -7,7 +7,7 @@ import {
   palette,
   type PaletteColor,
   radii,
-  space,
+  gaps,
 } from "@/constants/theme";
 import { MINUTES_PER_DAY } from "@/constants/time";
 import { type ClockSnapshot, formatMinuteOfDay } from "@/lib/format-time";
@@ -119,6 +119,6 @@ const styles = StyleSheet.create({
   axis: {
     flexDirection: "row",
     justifyContent: "space-between",
-    marginTop: space.md,
+    marginTop: gaps.md,
   },
 });

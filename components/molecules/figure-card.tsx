@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { TonalCard } from "@/components/atoms/tonal-card";
 import { Typography } from "@/components/atoms/typography";
-import { type PaletteColor, space } from "@/constants/theme";
+import { type PaletteColor, gaps } from "@/constants/theme";
 import { formatInteger } from "@/lib/format-quantity";
 
 interface FigureCardProps {
@@ -49,5 +49,5 @@ export function FigureCard({
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, maxWidth: "100%" },
-  label: { flexGrow: 1, marginBottom: space.sm },
+  label: { flexGrow: 1, marginBottom: gaps.sm },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AnnouncedText } from "@/components/atoms/announced-text";
 import { PillButton } from "@/components/atoms/pill-button";
-import { palette, radii, space } from "@/constants/theme";
+import { palette, radii, gaps } from "@/constants/theme";
 
 interface NoticeProps {
   message: string;
@@ -33,8 +33,8 @@ export function Notice({
 const styles = StyleSheet.create({
   notice: {
     alignItems: "flex-start",
-    gap: space.md,
-    padding: space.lg,
+    gap: gaps.md,
+    padding: gaps.lg,
     borderRadius: radii.row,
     backgroundColor: palette.raised,
   },

@@ -4,7 +4,7 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/atoms/icon-button";
 import { Typography } from "@/components/atoms/typography";
 import type { IntegerRange } from "@/constants/limits";
-import { MIN_TARGET_SIZE, space } from "@/constants/theme";
+import { MIN_TARGET_SIZE, gaps } from "@/constants/theme";
 
 interface StepperProps {
   /** Completes the buttons' labels, as in "Increase length". */
@@ -66,6 +66,6 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: "row", alignItems: "center" },
-  value: { minWidth: 64, paddingHorizontal: space.xs },
+  value: { minWidth: 64, paddingHorizontal: gaps.xs },
   largeValue: { minWidth: 160 },
 });

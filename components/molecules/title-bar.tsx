@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/atoms/icon-button";
 import { Typography } from "@/components/atoms/typography";
-import { MIN_TARGET_SIZE, space } from "@/constants/theme";
+import { MIN_TARGET_SIZE, gaps } from "@/constants/theme";
 
 interface TitleBarProps {
   title: string;
@@ -45,10 +45,10 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     minHeight: 52,
-    paddingHorizontal: space.md,
+    paddingHorizontal: gaps.md,
   },
   title: { flex: 1 },
   centered: { textAlign: "center" },
-  leading: { paddingLeft: space.md, fontSize: 20 },
+  leading: { paddingLeft: gaps.md, fontSize: 20 },
   trailing: { minWidth: MIN_TARGET_SIZE },
 });

@@ -7,7 +7,7 @@ import type { IconName } from "@/components/atoms/icon-button";
 import type { ButtonAction } from "@/components/atoms/pill-button";
 import { TapTarget } from "@/components/atoms/tap-target";
 import { Typography } from "@/components/atoms/typography";
-import { palette, radii, space } from "@/constants/theme";
+import { palette, radii, gaps } from "@/constants/theme";
 
 interface DropdownMenuProps {
   items: (ButtonAction & { icon: IconName })[];
@@ -64,17 +64,17 @@ const styles = StyleSheet.create({
     flexGrow: 0,
     alignSelf: "flex-end",
     minWidth: 220,
-    margin: space.lg,
+    margin: gaps.lg,
     marginTop: 52,
     borderRadius: radii.card,
     backgroundColor: palette.raised,
   },
-  items: { paddingVertical: space.sm },
+  items: { paddingVertical: gaps.sm },
   item: {
     flexDirection: "row",
     justifyContent: "flex-start",
-    gap: space.lg,
+    gap: gaps.lg,
     minHeight: 52,
-    paddingHorizontal: space.xl,
+    paddingHorizontal: gaps.xl,
   },
 });

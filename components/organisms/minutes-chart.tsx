@@ -6,7 +6,7 @@ import { TonalCard } from "@/components/atoms/tonal-card";
 import { Typography } from "@/components/atoms/typography";
 import { WrappingRow } from "@/components/atoms/wrapping-row";
 import { ChartBars } from "@/components/molecules/chart-bars";
-import { MAX_AXIS_FONT_SCALE, space } from "@/constants/theme";
+import { MAX_AXIS_FONT_SCALE, gaps } from "@/constants/theme";
 import { formatCount, formatMinutes } from "@/lib/format-quantity";
 import type { DayTotal } from "@/lib/insights";
 
@@ -124,15 +124,15 @@ export function MinutesChart({ days }: { days: DayTotal[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm },
+  card: { gap: gaps.sm },
   detail: {
     alignItems: "baseline",
-    columnGap: space.sm,
+    columnGap: gaps.sm,
     rowGap: 0,
-    marginBottom: space.sm,
+    marginBottom: gaps.sm,
   },
-  weekdays: { flexDirection: "row", marginTop: space.sm },
-  emptyMessage: { position: "absolute", top: space.xxl, width: "100%" },
+  weekdays: { flexDirection: "row", marginTop: gaps.sm },
+  emptyMessage: { position: "absolute", top: gaps.xxl, width: "100%" },
   touchLayer: { flexDirection: "row" },
   column: { flex: 1 },
   dateRange: { justifyContent: "space-between" },

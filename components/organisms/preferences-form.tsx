@@ -12,7 +12,7 @@ import {
   SIT_MINUTES_RANGE,
   UNLOCK_MINUTES_RANGE,
 } from "@/constants/limits";
-import { space } from "@/constants/theme";
+import { gaps } from "@/constants/theme";
 import type { Preferences } from "@/lib/records";
 
 interface PreferencesFormProps {
@@ -89,5 +89,5 @@ export function PreferencesForm({
 }
 
 const styles = StyleSheet.create({
-  modes: { minWidth: 152, maxWidth: "100%", gap: space.xs },
+  modes: { minWidth: 152, maxWidth: "100%", gap: gaps.xs },
 });

@@ -6,8 +6,8 @@ import { ChoicePill } from "@/components/atoms/choice-pill";
 import { GroupLabel } from "@/components/atoms/group-label";
 import { WrappingRow } from "@/components/atoms/wrapping-row";
 import { ControlRow } from "@/components/molecules/control-row";
-import { fonts, palette, radii, space } from "@/constants/theme";
-import { WEEKDAY_OPTIONS } from "@/lib/format-time";
+import { fonts, palette, radii, gaps } from "@/constants/theme";
+import { ISO_WEEKDAYS } from "@/lib/format-time";
 import type { Schedule } from "@/lib/records";
 import type { ScheduleErrors } from "@/lib/schedules";
 import type { TimePickerProps } from "@/lib/services";
@@ -51,7 +51,7 @@ export function ScheduleForm({
 
       <GroupLabel text="Days" />
       <WrappingRow role="group" aria-label="Days" style={styles.days}>
-        {WEEKDAY_OPTIONS.map(({ day, name, shortName }) => (
+        {ISO_WEEKDAYS.map(({ day, name, shortName }) => (
           <ChoicePill
             key={day}
             role="checkbox"
@@ -92,12 +92,12 @@ export function ScheduleForm({
 const styles = StyleSheet.create({
   nameInput: {
     minHeight: 56,
-    padding: space.lg,
+    padding: gaps.lg,
     borderRadius: radii.row,
     backgroundColor: palette.card,
     color: palette.text,
     fontFamily: fonts.regular,
     fontSize: 17,
   },
-  days: { gap: space.xs },
+  days: { gap: gaps.xs },
 });

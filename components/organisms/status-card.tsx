@@ -6,7 +6,7 @@ import { StatusDot } from "@/components/atoms/status-dot";
 import { TonalCard } from "@/components/atoms/tonal-card";
 import { Typography } from "@/components/atoms/typography";
 import { DayStrip } from "@/components/molecules/day-strip";
-import { type PaletteColor, space } from "@/constants/theme";
+import { type PaletteColor, gaps } from "@/constants/theme";
 import type { ClockSnapshot } from "@/lib/format-time";
 import type { LockDescription } from "@/lib/lock-description";
 import { canShield, type ShieldStatus } from "@/lib/lock-state";
@@ -82,8 +82,8 @@ export function StatusCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.lg, paddingVertical: space.xl },
-  labelRow: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  card: { gap: gaps.lg, paddingVertical: gaps.xl },
+  labelRow: { flexDirection: "row", alignItems: "center", gap: gaps.sm },
   label: { flexShrink: 1 },
-  status: { gap: space.xs, marginBottom: space.xs },
+  status: { gap: gaps.xs, marginBottom: gaps.xs },
 });

@@ -6,7 +6,7 @@ import { Typography } from "@/components/atoms/typography";
 import { WrappingRow } from "@/components/atoms/wrapping-row";
 import { Stepper } from "@/components/molecules/stepper";
 import { BREATH_TARGET_RANGE, SIT_MINUTES_RANGE } from "@/constants/limits";
-import { space } from "@/constants/theme";
+import { gaps } from "@/constants/theme";
 import { formatCount, pluralizeNoun } from "@/lib/format-quantity";
 import type { PracticeMode } from "@/lib/records";
 
@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
-    gap: space.xs,
+    gap: gaps.xs,
   },
-  presets: { width: 300, gap: space.sm, marginTop: space.xl },
+  presets: { width: 300, gap: gaps.sm, marginTop: gaps.xl },
 });

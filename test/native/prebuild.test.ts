@@ -17,7 +17,7 @@ import { palette } from "@/constants/theme";
 import { runTool } from "@/test/support/expo-cli";
 
 const TEAM_ID = "TESTTEAM01";
-const BUNDLE_ID = "org.example.prebuild";
+const APP_BUNDLE_ID = "org.example.prebuild";
 const EXTENSION_POINTS = {
   DoorsillMonitor: "com.apple.deviceactivity.monitor-extension",
   DoorsillShieldAction: "com.apple.ManagedSettings.shield-action-service",
@@ -37,7 +37,7 @@ beforeAll(() => {
   symlinkSync(resolve("node_modules"), join(projectDirectory, "node_modules"));
   const configSource = readFileSync("app.config.ts", "utf8")
     .replace(appConfig.ios.appleTeamId, TEAM_ID)
-    .replace(appConfig.ios.bundleIdentifier, BUNDLE_ID);
+    .replace(appConfig.ios.bundleIdentifier, APP_BUNDLE_ID);
   writeFileSync(join(projectDirectory, "app.config.ts"), configSource);
 
   runTool(
@@ -104,7 +104,7 @@ describe.each(TARGET_NAMES)("%s", (name) => {
   test("has Family Controls, the App Group and no push entitlement", () => {
     expect(readPlist(getBuildSettings(name).CODE_SIGN_ENTITLEMENTS)).toEqual({
       "com.apple.developer.family-controls": true,
-      "com.apple.security.application-groups": [`group.${BUNDLE_ID}`],
+      "com.apple.security.application-groups": [`group.${APP_BUNDLE_ID}`],
       ...(name === "Doorsill" && {
         "com.apple.developer.usernotifications.time-sensitive": true,
       }),
@@ -138,7 +138,7 @@ describe.each(Object.entries(EXTENSION_POINTS))(
           /\.[^.]+$/,
           "",
         ),
-      ).toBe(BUNDLE_ID);
+      ).toBe(APP_BUNDLE_ID);
     });
 
     test("compiles every shared type that it uses", () => {

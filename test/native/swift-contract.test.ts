@@ -122,7 +122,7 @@ test.each([
   ["LockPlan", "lib/lock-plan.ts"],
   ["PlanActivity", "lib/lock-plan.ts"],
   ["ActivityTime", "lib/lock-plan.ts"],
-  ["PlanOverride", "lib/lock-plan.ts"],
+  ["LockOverride", "lib/lock-plan.ts"],
   ["MinuteRange", "lib/locked-week.ts"],
 ])("the fields of %s match", (name, path) => {
   const [body] = listCaptures(

@@ -4,10 +4,10 @@ import { ScrollView, StyleSheet } from "react-native";
 
 import { PillButton } from "@/components/atoms/pill-button";
 import { CenteredMessage } from "@/components/molecules/centered-message";
-import { space } from "@/constants/theme";
+import { gaps } from "@/constants/theme";
 
 /** Replaces the navigator after a render error. */
-export function ErrorFallback({
+export function RenderErrorScreen({
   resetErrorBoundary,
 }: FallbackProps): ReactElement {
   return (
@@ -30,5 +30,5 @@ export function ErrorFallback({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, padding: space.lg },
+  content: { flexGrow: 1, padding: gaps.lg },
 });
