@@ -38,7 +38,7 @@ export function ScheduleForm({
       <GroupLabel text="Name" />
       <TextInput
         aria-label="Name"
-        placeholder="For example, Deep work"
+        placeholder="e.g. Deep work"
         placeholderTextColor={palette.muted}
         selectionColor={palette.locked}
         keyboardAppearance="dark"
