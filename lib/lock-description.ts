@@ -6,6 +6,7 @@ import {
 import {
   countMinutesLeft,
   deriveLockState,
+  findLockEndMs,
   getManualLockEndMs,
   getShieldStatus,
 } from "./lock-state";
@@ -51,9 +52,10 @@ function describeLockState(
   clock: ClockSnapshot,
 ): LockDescription {
   const { schedules, selection } = records;
-  const { status, reason, until } = deriveLockState(records, clock.nowMs);
-  switch (status) {
-    case "unlocked":
+  const state = deriveLockState(records, clock.nowMs);
+  switch (state.status) {
+    case "unlocked": {
+      const { until } = state;
       return {
         label: "Open",
         heading: "Unlocked for",
@@ -63,16 +65,19 @@ function describeLockState(
             ? `Locks again at ${formatDeadline(until, clock)}`
             : describeNextLock(schedules, until, clock),
       };
-    case "locked":
+    }
+    case "locked": {
+      const until = findLockEndMs(records, clock.nowMs);
       return {
         label:
-          reason === "manual"
+          state.reason === "manual"
             ? "Manual lock"
             : getActiveScheduleNames(schedules, clock.nowMs),
         heading: until === null ? "Locked" : "Locked until",
         value: until === null ? undefined : formatDeadline(until, clock),
         detail: describeSelection(selection),
       };
+    }
     case "idle":
       return {
         label: describeSelection(selection),

@@ -13,11 +13,11 @@ import {
 import type { LockRecords } from "./records";
 import { getSelectionData } from "./selection";
 
-/** `until` is in epoch milliseconds. A locked state with `until: null` has no end. */
+/** `until` is in epoch milliseconds. A lock's end needs a search, which `findLockEndMs` does. */
 export type LockState =
   | { status: "unlocked"; reason: "grant"; until: number }
-  | { status: "locked"; reason: "manual" | "schedule"; until: number | null }
-  | { status: "idle"; reason: "none"; until: null };
+  | { status: "locked"; reason: "manual" | "schedule" }
+  | { status: "idle"; reason: "none" };
 
 /** The lock status, preceded by the two conditions in which nothing can be shielded. */
 export type ShieldStatus =
@@ -45,23 +45,23 @@ export function deriveLockState(
       reason: "grant",
       until: Date.parse(grant.endsAt),
     };
+  if (getManualLockEndMs(records, nowMs) !== null)
+    return { status: "locked", reason: "manual" };
+  if (isScheduledAt(mergeSchedules(records.schedules), nowMs))
+    return { status: "locked", reason: "schedule" };
+  return { status: "idle", reason: "none" };
+}
 
+/** Returns the end of the unbroken locked stretch that contains `nowMs`, or null if it has none. */
+export function findLockEndMs(
+  records: LockRecords,
+  nowMs: number,
+): number | null {
   const week = mergeSchedules(records.schedules);
-  const manualEndMs = getManualLockEndMs(records, nowMs);
-  if (manualEndMs !== null) {
-    const until = isScheduledAt(week, manualEndMs)
-      ? findNextTransition(week, manualEndMs)
-      : manualEndMs;
-    return { status: "locked", reason: "manual", until };
-  }
-  if (isScheduledAt(week, nowMs)) {
-    return {
-      status: "locked",
-      reason: "schedule",
-      until: findNextTransition(week, nowMs),
-    };
-  }
-  return { status: "idle", reason: "none", until: null };
+  const fromMs = getManualLockEndMs(records, nowMs) ?? nowMs;
+  return isScheduledAt(week, fromMs)
+    ? findNextTransition(week, fromMs)
+    : fromMs;
 }
 
 export function getShieldStatus(
