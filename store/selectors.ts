@@ -16,12 +16,9 @@ import {
 
 import type { StoreState } from "./create-store";
 
+/** Memoize on this object, not on `nowMs`: a cache entry keyed by a number is not collected. */
 export function selectClock(state: StoreState): ClockSnapshot {
   return state.status.clock;
-}
-
-function selectNowMs(state: StoreState): number {
-  return state.status.clock.nowMs;
 }
 
 export function selectSettings(state: StoreState): Settings {
@@ -63,8 +60,8 @@ const selectLockRecords = createSelector(
 );
 
 export const selectShieldStatus = createSelector(
-  [selectLockRecords, selectNowMs],
-  getShieldStatus,
+  [selectLockRecords, selectClock],
+  (records, { nowMs }) => getShieldStatus(records, nowMs),
 );
 
 export const selectManualLockDescription = createSelector(
@@ -78,8 +75,8 @@ export const selectLockDescription = createSelector(
 );
 
 export const selectTodayRanges = createSelector(
-  [selectLockRecords, selectNowMs],
-  getTodayRanges,
+  [selectLockRecords, selectClock],
+  (records, { nowMs }) => getTodayRanges(records, nowMs),
 );
 
 /** Depends on the sits alone, so a clock tick does not traverse the history. */
@@ -88,11 +85,12 @@ export const selectHistorySummary = createSelector(
   summarizeHistory,
 );
 
+const selectTodayDate = createSelector([selectClock], ({ nowMs }) =>
+  getLocalDate(nowMs),
+);
+
 export const selectInsights = createSelector(
-  [
-    selectHistorySummary,
-    (state: StoreState) => getLocalDate(selectNowMs(state)),
-  ],
+  [selectHistorySummary, selectTodayDate],
   deriveInsights,
 );
 
