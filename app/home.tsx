@@ -47,6 +47,10 @@ export function HomeRoute({ navigation }: RouteProps<"Home">): ReactElement {
   const { sitCount, seconds } = insights.today;
   const sitUnit = pluralizeNoun(sitCount, "sit");
 
+  function openPracticeTimer(): void {
+    navigation.navigate("Timer", { purpose: "practice" });
+  }
+
   function openUnlockTimer(): void {
     navigation.navigate("Timer", { purpose: "unlock" });
   }
@@ -94,9 +98,7 @@ export function HomeRoute({ navigation }: RouteProps<"Home">): ReactElement {
               label="Sit"
               variant={status === "locked" ? "secondary" : "primary"}
               isLarge={status !== "locked"}
-              onPress={() =>
-                navigation.navigate("Timer", { purpose: "practice" })
-              }
+              onPress={openPracticeTimer}
             />
             {status === "unlocked" && (
               <WrappingRow style={styles.grantActions}>
@@ -145,8 +147,7 @@ export function HomeRoute({ navigation }: RouteProps<"Home">): ReactElement {
             {
               icon: "clock",
               label: "Timer",
-              onPress: () =>
-                navigation.navigate("Timer", { purpose: "practice" }),
+              onPress: openPracticeTimer,
             },
             {
               icon: "lock",

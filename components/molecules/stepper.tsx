@@ -32,6 +32,7 @@ export function Stepper({
   function changeValue(delta: number): void {
     const nextValue = Math.min(range.max, Math.max(range.min, value + delta));
     onChange(nextValue);
+    // Not queued like `announceText`: each new value must interrupt the previous one.
     AccessibilityInfo.announceForAccessibility(`${nextValue}${suffix}`);
   }
 

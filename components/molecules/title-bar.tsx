@@ -31,7 +31,8 @@ export function TitleBar({
       <Typography
         role="heading"
         variant="strong"
-        style={[styles.title, onBack ? styles.centered : styles.leading]}
+        isCentered={onBack !== undefined}
+        style={[styles.title, !onBack && styles.leading]}
       >
         {title}
       </Typography>
@@ -48,7 +49,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: gaps.md,
   },
   title: { flex: 1 },
-  centered: { textAlign: "center" },
   leading: { paddingLeft: gaps.md, fontSize: 20 },
   trailing: { minWidth: MIN_TARGET_SIZE },
 });
